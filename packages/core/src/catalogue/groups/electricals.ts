@@ -2,10 +2,12 @@ import { type CatalogueItem, itemsOf } from '../item';
 
 export const ELECTRICALS: readonly CatalogueItem[] = [
   ...itemsOf('ewaste', null, {
+    electrical_item:
+      'Electrical item, electronics, e-waste, ewaste, electronic waste, electronic device, gadget, small appliance, WEEE',
     phone:
       'Mobile phone, phone, cell phone, cellphone, smartphone, iPhone, Android phone',
     laptop: 'Laptop, notebook computer, MacBook, Chromebook',
-    tablet: 'Tablet computer, iPad, e-reader, Kindle',
+    tablet: 'Tablet computer, tablet, iPad, e-reader, Kindle',
     computer: 'Desktop computer, computer, PC',
     keyboard: 'Computer keyboard, keyboard',
     mouse: 'Computer mouse, mouse',
@@ -76,6 +78,7 @@ export const ELECTRICALS: readonly CatalogueItem[] = [
     nine_volt_battery: '9-volt battery, 9V battery, nine volt battery',
   }),
   ...itemsOf('battery', null, {
+    battery: 'Battery',
     rechargeable_battery: 'Rechargeable battery, NiMH battery, NiCd battery',
   }),
   ...itemsOf('battery', 'button_cell', {

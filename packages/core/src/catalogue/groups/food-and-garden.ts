@@ -2,6 +2,8 @@ import { type CatalogueItem, itemsOf } from '../item';
 
 export const FOOD_AND_GARDEN: readonly CatalogueItem[] = [
   ...itemsOf('organic', null, {
+    food_waste:
+      'Food waste, food, organic, organic waste, compost, biowaste, fruit, peel',
     banana_peel: 'Banana peel, banana skin, banana',
     apple_core: 'Apple core, apple, apple peel',
     orange_peel: 'Orange peel, orange, tangerine, citrus peel',

@@ -3,7 +3,7 @@ import { type CatalogueItem, itemsOf } from '../item';
 export const GLASS_AND_METAL: readonly CatalogueItem[] = [
   ...itemsOf('glass', 'deposit_container', {
     glass_bottle:
-      'Glass bottle, clear glass bottle, green glass bottle, brown glass bottle, glass water bottle',
+      'Glass bottle, glass, clear glass bottle, green glass bottle, brown glass bottle, glass water bottle',
     beer_bottle: 'Beer bottle, cider bottle, lager bottle, glass beer bottle',
     glass_soda_bottle:
       'Glass soft drink bottle, glass soda bottle, glass Coke bottle, glass juice bottle',
@@ -38,8 +38,8 @@ export const GLASS_AND_METAL: readonly CatalogueItem[] = [
   }),
   ...itemsOf('general', 'drinking_glass', {
     drinking_glass:
-      'Drinking glass, tumbler, pint glass, water glass, glass cup, beer glass, glassware',
-    wine_glass: 'Wine glass, champagne flute, crystal glass',
+      'Drinking glass, glasses, drinking glasses, tumbler, pint glass, water glass, glass cup, beer glass, glassware',
+    wine_glass: 'Wine glass, wine glasses, champagne flute, crystal glass',
     vase: 'Glass vase, glass ornament, candle holder',
   }),
   ...itemsOf('general', 'ceramic', {
@@ -62,7 +62,7 @@ export const GLASS_AND_METAL: readonly CatalogueItem[] = [
   }),
   ...itemsOf('metal_can', 'deposit_container', {
     drink_can:
-      'Drinks can, can, aluminium can, aluminum can, beverage can, crushed can, metal can',
+      'Drinks can, can, metal, aluminium, aluminium can, aluminum can, beverage can, crushed can, metal can',
     soda_can:
       'Fizzy drink can, soda can, pop can, cola can, Coke can, Pepsi can, Sprite can, Fanta can, soft drink can',
     beer_can: 'Beer can, lager can, cider can',
@@ -70,7 +70,7 @@ export const GLASS_AND_METAL: readonly CatalogueItem[] = [
   }),
   ...itemsOf('metal_can', null, {
     food_tin:
-      'Food tin, tin can, tin, food can, steel can, baked beans tin, can of beans, tomato tin, canned food',
+      'Food tin, steel, tin can, tin, food can, steel can, baked beans tin, can of beans, tomato tin, tomato can, canned food',
     soup_tin: 'Soup tin, soup can',
     tuna_tin: 'Tuna tin, tuna can, sardine tin, fish tin',
     pet_food_tin: 'Pet food tin, cat food can, dog food can',
@@ -96,6 +96,7 @@ export const GLASS_AND_METAL: readonly CatalogueItem[] = [
   ...itemsOf('general', 'scrap_metal', {
     frying_pan: 'Frying pan, skillet, saucepan, cooking pot, baking tray',
     metal_cutlery: 'Metal cutlery, fork, spoon, kitchen knife, silverware',
+    flask: 'Metal water bottle, steel bottle, flask, Thermos',
     hardware: 'Nails and screws, bolts, keys, scrap metal, wire hanger',
     hand_tool: 'Hand tool, hammer, screwdriver, spanner, wrench, scissors',
   }),

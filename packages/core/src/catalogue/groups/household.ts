@@ -2,6 +2,8 @@ import { type CatalogueItem, itemsOf } from '../item';
 
 export const HOUSEHOLD: readonly CatalogueItem[] = [
   ...itemsOf('general', null, {
+    general_waste:
+      'General waste, general, trash, rubbish, garbage, residual waste',
     toothbrush: 'Toothbrush, manual toothbrush, dental floss',
     razor: 'Disposable razor',
     sponge: 'Kitchen sponge, scourer, dishcloth',
@@ -56,7 +58,7 @@ export const HOUSEHOLD: readonly CatalogueItem[] = [
   }),
   ...itemsOf('general', 'medicine', {
     medicines:
-      'Medicines, medication, pills, tablets, expired drugs, cough syrup, antibiotics',
+      'Medicines, medication, pills, unused tablets, expired drugs, cough syrup, antibiotics',
     inhaler: 'Inhaler, asthma inhaler',
   }),
   ...itemsOf('general', 'sharps', {

@@ -3,7 +3,7 @@ import { type CatalogueItem, itemsOf } from '../item';
 export const PAPER_AND_CARD: readonly CatalogueItem[] = [
   ...itemsOf('paper', null, {
     office_paper:
-      'Sheet of paper, office paper, printer paper, copy paper, A4 paper, document, scrap paper, crumpled paper',
+      'Sheet of paper, paper, office paper, printer paper, copy paper, A4 paper, document, scrap paper, crumpled paper',
     newspaper: 'Newspaper, newsprint, news paper',
     magazine: 'Magazine, comic, glossy magazine',
     leaflet: 'Leaflet, flyer, brochure, pamphlet, junk mail, menu',
@@ -31,7 +31,7 @@ export const PAPER_AND_CARD: readonly CatalogueItem[] = [
     cardboard_box:
       'Cardboard box, box, delivery box, shipping box, Amazon box, parcel, moving box',
     corrugated_card:
-      'Corrugated cardboard, flattened box, piece of cardboard, cardboard sheet',
+      'Cardboard, corrugated cardboard, card, flattened box, piece of cardboard, cardboard sheet',
     cereal_box: 'Cereal box, cereal packet, cornflakes box',
     shoe_box: 'Shoe box, shoebox',
     toilet_roll_tube:
@@ -60,7 +60,7 @@ export const PAPER_AND_CARD: readonly CatalogueItem[] = [
   }),
   ...itemsOf('general', 'paper_cup', {
     paper_cup:
-      'Paper coffee cup, coffee cup, paper cup, takeaway cup, to-go cup, disposable cup, Starbucks cup',
+      'Paper coffee cup, coffee cup, paper cup, takeaway cup, Starbucks cup',
   }),
   ...itemsOf('general', 'drink_carton', {
     drink_carton:

@@ -3,7 +3,7 @@ import { type CatalogueItem, itemsOf } from '../item';
 export const PLASTICS: readonly CatalogueItem[] = [
   ...itemsOf('plastic_pet', 'deposit_container', {
     plastic_bottle:
-      'Plastic bottle, PET bottle, plastic drinks bottle, clear plastic bottle, crushed plastic bottle',
+      'Plastic bottle, PET, PET plastic, PETE, PET bottle, plastic drinks bottle, clear plastic bottle, crushed plastic bottle',
     water_bottle:
       'Plastic water bottle, water bottle, mineral water bottle, bottled water, Evian bottle',
     soda_bottle:
@@ -31,7 +31,7 @@ export const PLASTICS: readonly CatalogueItem[] = [
   }),
   ...itemsOf('plastic_hdpe', 'milk_jug', {
     milk_jug:
-      'Plastic milk jug, milk jug, milk bottle, plastic milk bottle, gallon jug, HDPE bottle',
+      'Plastic milk jug, milk jug, milk bottle, plastic milk bottle, gallon jug, HDPE, HDPE plastic, HDPE bottle',
     detergent_bottle:
       'Laundry detergent bottle, detergent bottle, washing liquid bottle, detergent jug',
   }),

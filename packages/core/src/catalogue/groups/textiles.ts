@@ -2,6 +2,7 @@ import { type CatalogueItem, itemsOf } from '../item';
 
 export const TEXTILES: readonly CatalogueItem[] = [
   ...itemsOf('textile', null, {
+    clothes: 'Clothes, clothing, textiles, fabric, cloth, garment',
     t_shirt: 'T-shirt, tshirt, tee, vest top, tank top',
     shirt: 'Shirt, blouse, polo shirt',
     jeans: 'Jeans, trousers, pants, leggings, denim',
