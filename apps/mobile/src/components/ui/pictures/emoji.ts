@@ -53,6 +53,7 @@ import headphone from '@iconify-icons/fluent-emoji-flat/headphone';
 import herb from '@iconify-icons/fluent-emoji-flat/herb';
 import hikingBoot from '@iconify-icons/fluent-emoji-flat/hiking-boot';
 import jeans from '@iconify-icons/fluent-emoji-flat/jeans';
+import joystick from '@iconify-icons/fluent-emoji-flat/joystick';
 import keyboard from '@iconify-icons/fluent-emoji-flat/keyboard';
 import laptop from '@iconify-icons/fluent-emoji-flat/laptop';
 import leafyGreen from '@iconify-icons/fluent-emoji-flat/leafy-green';
@@ -108,7 +109,6 @@ import thongSandal from '@iconify-icons/fluent-emoji-flat/thong-sandal';
 import tomato from '@iconify-icons/fluent-emoji-flat/tomato';
 import toothbrush from '@iconify-icons/fluent-emoji-flat/toothbrush';
 import umbrella from '@iconify-icons/fluent-emoji-flat/umbrella';
-import videoGame from '@iconify-icons/fluent-emoji-flat/video-game';
 import wastebasket from '@iconify-icons/fluent-emoji-flat/wastebasket';
 import watch from '@iconify-icons/fluent-emoji-flat/watch';
 import watermelon from '@iconify-icons/fluent-emoji-flat/watermelon';
@@ -167,7 +167,7 @@ export const EMOJI: Record<string, Picture> = {
   mouse: computerMouse,
   printer,
   camera,
-  game_console: videoGame,
+  game_console: joystick,
   radio,
   television,
   electronic_toy: robot,

@@ -1,13 +1,21 @@
 import { CATALOGUE, itemById } from '@recycling/core/catalogue/items';
 import type { MaterialCode } from '@recycling/core/materials/codes';
 
+import { BOTTLES } from './bottles';
 import { CONTAINERS } from './containers';
+import { DEVICES } from './devices';
 import { EMOJI } from './emoji';
 import { ODDMENTS } from './oddments';
 import type { Picture } from './strokes';
 
 const PICTURES = new Map(
-  Object.entries({ ...EMOJI, ...CONTAINERS, ...ODDMENTS })
+  Object.entries({
+    ...EMOJI,
+    ...BOTTLES,
+    ...CONTAINERS,
+    ...DEVICES,
+    ...ODDMENTS,
+  })
 );
 
 const TYPICAL_ITEM: Record<MaterialCode, string> = {
