@@ -1,0 +1,4 @@
+import '../../global.css';
+
+export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
+export { RootLayout as default } from '@/features/shell/root-layout';
