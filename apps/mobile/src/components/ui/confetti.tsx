@@ -1,13 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  Easing,
-  type SharedValue,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import { Animated, Easing, View } from 'react-native';
+
+import { useEntrance, useReducedMotion } from '@/lib/motion';
 
 import { colors } from './colors';
 
@@ -19,6 +13,7 @@ const PIECE_COLORS = [
   colors.cream,
 ];
 const PIECES = Array.from({ length: 40 }, (_, index) => index);
+const MOMENTS = Array.from({ length: 21 }, (_, index) => index / 20);
 const GOLDEN_ANGLE = 2.39996;
 
 function Piece({
@@ -26,39 +21,57 @@ function Piece({
   time,
 }: {
   index: number;
-  time: SharedValue<number>;
+  time: Animated.Value;
 }): ReactElement {
-  const flight = useAnimatedStyle(() => {
-    const t = time.get();
-    const reach = (70 + ((index * 37) % 150)) * (1 - (1 - t) ** 5);
-    return {
-      opacity: Math.min(1, t * 20, (1 - t) * 4),
-      transform: [
-        { translateX: Math.cos(index * GOLDEN_ANGLE) * reach },
-        { translateY: Math.sin(index * GOLDEN_ANGLE) * reach + 420 * t * t },
-        { rotate: `${index * 50 + t * (index % 2 ? 720 : -540)}deg` },
-      ],
-    };
-  });
-  const look = {
-    width: index % 3 ? 7 : 9,
-    height: index % 3 ? 13 : 9,
-    borderRadius: index % 3 ? 2 : 5,
-    backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length],
-  };
+  const along = (
+    path: (moment: number) => number
+  ): Animated.AnimatedInterpolation<number> =>
+    time.interpolate({ inputRange: MOMENTS, outputRange: MOMENTS.map(path) });
+  const reach = (moment: number): number =>
+    (70 + ((index * 37) % 150)) * (1 - (1 - moment) ** 5);
+  const isRound = index % 3 === 0;
   return (
     <Animated.View
-      style={[{ position: 'absolute', top: '22%', left: '50%' }, look, flight]}
+      style={{
+        position: 'absolute',
+        top: '22%',
+        left: '50%',
+        width: isRound ? 9 : 7,
+        height: isRound ? 9 : 13,
+        borderRadius: isRound ? 5 : 2,
+        backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length],
+        opacity: along((moment) => Math.min(1, moment * 20, (1 - moment) * 4)),
+        transform: [
+          {
+            translateX: along(
+              (moment) => Math.cos(index * GOLDEN_ANGLE) * reach(moment)
+            ),
+          },
+          {
+            translateY: along(
+              (moment) =>
+                Math.sin(index * GOLDEN_ANGLE) * reach(moment) +
+                420 * moment ** 2
+            ),
+          },
+          {
+            rotate: time.interpolate({
+              inputRange: [0, 1],
+              outputRange: [
+                `${index * 50}deg`,
+                `${index * 50 + (index % 2 ? 720 : -540)}deg`,
+              ],
+            }),
+          },
+        ],
+      }}
     />
   );
 }
 
 /** One burst over its parent, when it mounts. */
 export function Confetti(): ReactElement | null {
-  const time = useSharedValue(0);
-  useEffect(() => {
-    time.set(withTiming(1, { duration: 2600, easing: Easing.linear }));
-  }, [time]);
+  const time = useEntrance({ duration: 2600, easing: Easing.linear });
   if (useReducedMotion()) return null;
   return (
     <View

@@ -1,13 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useEntrance } from '@/lib/motion';
 
 const STAGGER_MS = 80;
 const LAST_STAGGERED = 8;
@@ -26,18 +20,19 @@ export function FadeIn({
   rise = 14,
   style,
 }: Props): ReactElement {
-  const shown = useSharedValue(useReducedMotion() ? 1 : 0);
-  useEffect(() => {
-    shown.set(
-      withDelay(
-        Math.min(order, LAST_STAGGERED) * STAGGER_MS,
-        withTiming(1, { duration: 380, easing: Easing.out(Easing.cubic) })
-      )
-    );
-  }, [order, shown]);
-  const arrival = useAnimatedStyle(() => ({
-    opacity: shown.get(),
-    transform: [{ translateY: (1 - shown.get()) * rise }],
-  }));
-  return <Animated.View style={[style, arrival]}>{children}</Animated.View>;
+  const shown = useEntrance({
+    duration: 380,
+    delay: Math.min(order, LAST_STAGGERED) * STAGGER_MS,
+  });
+  const translateY = shown.interpolate({
+    inputRange: [0, 1],
+    outputRange: [rise, 0],
+  });
+  return (
+    <Animated.View
+      style={[style, { opacity: shown, transform: [{ translateY }] }]}
+    >
+      {children}
+    </Animated.View>
+  );
 }

@@ -1,11 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Animated, View } from 'react-native';
+
+import { useReducedMotion } from '@/lib/motion';
 
 import { colors } from './colors';
 
@@ -31,11 +28,20 @@ export function ProgressBar({
   height = 8,
 }: Props): ReactElement {
   const percent = Math.min(1, Math.max(0, value || 0)) * 100;
-  const filled = useSharedValue(0);
+  const isStill = useReducedMotion();
+  const [filled] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    filled.set(withTiming(percent, { duration: 600 }));
-  }, [filled, percent]);
-  const fill = useAnimatedStyle(() => ({ width: `${filled.get()}%` }));
+    if (isStill) filled.setValue(percent);
+    else
+      Animated.timing(filled, {
+        toValue: percent,
+        useNativeDriver: false,
+      }).start();
+  }, [filled, isStill, percent]);
+  const width = filled.interpolate({
+    inputRange: [0, 100],
+    outputRange: ['0%', '100%'],
+  });
   return (
     <View
       accessible
@@ -46,7 +52,7 @@ export function ProgressBar({
       aria-valuenow={Math.round(percent)}
       className="overflow-hidden rounded-full bg-night-bottom/60"
     >
-      <Animated.View style={fill}>
+      <Animated.View style={{ width }}>
         <LinearGradient
           colors={GRADIENTS[tone]}
           start={{ x: 0, y: 0 }}

@@ -7,8 +7,9 @@ import {
   useState,
 } from 'react';
 import { RefreshControl, type ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReducedMotion } from '@/lib/motion';
 
 import { colors } from './colors';
 import { FormScrollView } from './keyboard';

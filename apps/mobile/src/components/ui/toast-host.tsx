@@ -6,9 +6,9 @@ import FlashMessage, {
   FlashMessageManager,
   hideMessage,
 } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReducedMotion } from '@/lib/motion';
 import type { Toast } from '@/lib/toast';
 
 import { Button } from './button';

@@ -6,7 +6,6 @@ import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { offlineCache, queryClient } from '@/api/query-client';
 import { colors } from '@/components/ui/colors';
@@ -38,9 +37,7 @@ export function RootLayout(): ReactElement | null {
   if (!isReady) return null;
 
   return (
-    <GestureHandlerRootView
-      style={{ flex: 1, backgroundColor: colors.night.bottom }}
-    >
+    <View className="flex-1 bg-night-bottom">
       <KeyboardProvider>
         <PersistQueryClientProvider
           client={queryClient}
@@ -57,6 +54,6 @@ export function RootLayout(): ReactElement | null {
           </ThemeProvider>
         </PersistQueryClientProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
