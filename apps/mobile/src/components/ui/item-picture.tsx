@@ -1,17 +1,17 @@
-import type { MaterialCode } from '@recycling/core/materials/codes';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
+import { View } from 'react-native';
 
-import { pictureOf } from './pictures/picture-of';
-import { SvgPicture } from './pictures/svg-picture';
+import type { ItemPictureProps } from './pictures/drawn-item';
 
-type Props = { itemId?: string | null; material?: MaterialCode; size: number };
+// On the web, whatever two routes import is loaded at start-up, and Home needs none of these pictures.
+const DrawnItem = lazy(() => import('./pictures/drawn-item'));
 
-/** Pulls in the catalogue and every picture, so keep it off Home. */
-export function ItemPicture({
-  itemId,
-  material,
-  size,
-}: Props): ReactElement | null {
-  const picture = pictureOf(itemId, material);
-  return picture ? <SvgPicture picture={picture} size={size} /> : null;
+export function ItemPicture(props: ItemPictureProps): ReactElement {
+  return (
+    <Suspense
+      fallback={<View style={{ width: props.size, height: props.size }} />}
+    >
+      <DrawnItem {...props} />
+    </Suspense>
+  );
 }
