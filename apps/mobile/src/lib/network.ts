@@ -1,16 +1,10 @@
-import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-// Left alone, netinfo polls a Google address to judge reachability.
-NetInfo.configure({ reachabilityShouldRun: () => false });
+import { watchConnection } from './connection';
 
-onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener(({ isConnected }) =>
-    setOnline(isConnected !== false)
-  )
-);
+onlineManager.setEventListener(watchConnection);
 
 AppState.addEventListener('change', (state) =>
   focusManager.setFocused(state === 'active')
@@ -28,4 +22,8 @@ export function onConnectionChange(
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onConnectionChange, isOnline);
+}
+
+export function onReturnToApp(listener: () => void): () => void {
+  return focusManager.subscribe((isFocused) => isFocused && listener());
 }

@@ -42,8 +42,8 @@ export function endSession(
   event: 'signed_out' | 'expired' = 'signed_out'
 ): void {
   useSessionStore.setState({ session: null });
-  listeners.forEach((listener) => listener(event));
   accountStorage.clearAll();
+  listeners.forEach((listener) => listener(event));
 }
 
 export function beginSession(session: Session): void {

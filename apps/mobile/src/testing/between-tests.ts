@@ -11,8 +11,9 @@ import { device } from './device';
 configure({ asyncUtilTimeout: 20_000 });
 
 // A real server answers when it likes, so React's demand that every update happen inside act() cannot be met.
-const logError = console.error;
-console.error = (...parts: unknown[]) => {
+const output = console;
+const logError = output.error;
+output.error = (...parts: unknown[]) => {
   if (!String(parts[0]).includes('not wrapped in act')) logError(...parts);
 };
 notifyManager.setScheduler(queueMicrotask);

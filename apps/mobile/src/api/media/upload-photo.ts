@@ -1,4 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
+import * as z from 'zod';
 
 import { photoForm } from '@/lib/photos/form';
 
@@ -9,10 +10,10 @@ export async function uploadPhoto(
   uri: string,
   config?: AxiosRequestConfig
 ): Promise<string> {
-  const { data } = await api.postForm<{ url: string }>(
-    '/media',
-    await photoForm(uri),
-    { timeout: 60_000, ...config }
-  );
-  return data.url;
+  const { data } = await api.postForm('/media', await photoForm(uri), {
+    timeout: 60_000,
+    ...config,
+  });
+  // A Wi-Fi sign-in page also answers 200, and must not pass for a stored photo.
+  return z.object({ url: z.string() }).parse(data).url;
 }
