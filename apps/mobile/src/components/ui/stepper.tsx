@@ -14,6 +14,7 @@ type Props = {
   onChange: (value: number) => void;
   min?: number;
   max: number;
+  disabled?: boolean;
 };
 
 export function Stepper({
@@ -21,6 +22,7 @@ export function Stepper({
   onChange,
   min = 1,
   max,
+  disabled,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const step = (change: number): void => {
@@ -32,7 +34,7 @@ export function Stepper({
       <IconButton
         icon={Minus}
         label={t('quantity.fewer')}
-        disabled={value <= min}
+        disabled={disabled || value <= min}
         onPress={() => step(-1)}
       />
       <Text
@@ -46,7 +48,7 @@ export function Stepper({
       <IconButton
         icon={Plus}
         label={t('quantity.more')}
-        disabled={value >= max}
+        disabled={disabled || value >= max}
         onPress={() => step(1)}
       />
     </View>

@@ -7,6 +7,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { startQueueSync } from '@/api/actions/queue-sync';
+import { SessionGate } from '@/features/auth/components/session-gate';
 import { offlineCache, queryClient } from '@/api/query-client';
 import { colors } from '@/components/ui/colors';
 import { KeyboardProvider } from '@/components/ui/keyboard';
@@ -32,7 +34,9 @@ export function RootLayout(): ReactElement | null {
   const [hasFonts, fontError] = useFonts(FONTS);
   const isReady = hasFonts || fontError !== null;
   useEffect(() => {
-    if (isReady) void SplashScreen.hideAsync();
+    if (!isReady) return;
+    void SplashScreen.hideAsync();
+    return startQueueSync();
   }, [isReady]);
   if (!isReady) return null;
 
@@ -49,6 +53,7 @@ export function RootLayout(): ReactElement | null {
               <OfflineFrame>
                 <Stack screenOptions={{ headerShown: false }} />
               </OfflineFrame>
+              <SessionGate />
               <ToastHost />
             </View>
           </ThemeProvider>

@@ -1,0 +1,1 @@
+export { SortResultScreen as default } from '@/features/scan/sort-result-screen';

@@ -1,0 +1,70 @@
+import type { ActionReply } from '@recycling/core/actions/schemas';
+import Flag from 'lucide-react-native/icons/flag';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { colors } from '@/components/ui/colors';
+import { Confetti } from '@/components/ui/confetti';
+import { CountUp } from '@/components/ui/count-up';
+import { FadeIn } from '@/components/ui/fade-in';
+import { IconDisc } from '@/components/ui/icon-disc';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+
+import { AwardCard } from './award-card';
+import { OutcomeFrame } from './outcome-frame';
+
+export function Celebration({ action }: { action: ActionReply }): ReactElement {
+  const { t } = useTranslation('verify', { keyPrefix: 'success' });
+  const { points, quantity, itemName, award } = action;
+  const gain = (count: number): string =>
+    t('gain', { count: Math.round(count) });
+  return (
+    <View className="flex-1">
+      <OutcomeFrame
+        scene={points > 0 ? 'bins' : 'sprout'}
+        title={t(points > 0 ? 'title' : 'cappedTitle')}
+        subtitle={`${t('what', { quantity, itemName })} · ${t(`by.${action.method}`)}`}
+        pill={
+          <View className="flex-row items-center gap-2 rounded-full border-4 border-night-top bg-gold px-6 py-2">
+            <Sparkles size={22} color={colors.ink} />
+            <CountUp
+              value={points}
+              format={gain}
+              tone="ink"
+              className="text-[26px]"
+            />
+          </View>
+        }
+      >
+        {award && (
+          <FadeIn order={4}>
+            <AwardCard award={award} quantity={quantity} />
+          </FadeIn>
+        )}
+        {action.completedChallenges.map(({ id, title, rewardPoints }) => (
+          <FadeIn key={id} order={6}>
+            <Card className="py-2">
+              <ListRow
+                title={title}
+                subtitle={t('challenge')}
+                left={
+                  <IconDisc icon={Flag} color={colors.gold.DEFAULT} size={44} />
+                }
+                right={
+                  <Text variant="strong" tone="gold">
+                    {gain(rewardPoints)}
+                  </Text>
+                }
+              />
+            </Card>
+          </FadeIn>
+        ))}
+      </OutcomeFrame>
+      {points > 0 && <Confetti />}
+    </View>
+  );
+}
