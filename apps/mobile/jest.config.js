@@ -13,9 +13,11 @@ const project = (platform) => {
     modulePaths: [
       path.join(__dirname, '../../node_modules/.pnpm/node_modules'),
     ],
-    // These ship CommonJS that needs no Babel, and are large.
+    // The emoji package is ESM only; the last line's are large, and need no Babel.
     transformIgnorePatterns: [
-      ...preset.transformIgnorePatterns,
+      ...preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(@iconify-icons|')
+      ),
       '/node_modules/(zod|axios|date-fns|i18next|react|react-test-renderer|react-hook-form|tailwind-merge|lucide-react-native|@tanstack/[^/]+)/',
     ],
     moduleNameMapper: {

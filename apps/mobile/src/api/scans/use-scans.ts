@@ -13,9 +13,13 @@ import { api } from '../client';
 export function useRecognise(): UseMutationResult<ScanReply, Error, string> {
   return useMutation({
     mutationFn: async (photoUri: string) => {
-      const { data } = await api.postForm('/scans', await photoForm(photoUri), {
-        timeout: RECOGNITION_TIMEOUT_MS,
-      });
+      const form = await photoForm(photoUri);
+      // One deadline for the upload and the answer together, on every platform.
+      const deadline = new AbortController();
+      const timer = setTimeout(() => deadline.abort(), RECOGNITION_TIMEOUT_MS);
+      const { data } = await api
+        .postForm('/scans', form, { signal: deadline.signal })
+        .finally(() => clearTimeout(timer));
       return scanReplySchema.parse(data);
     },
   });

@@ -52,8 +52,10 @@ const binColors = {
   brown: '#96623C',
   grey: '#8C96A1',
   black: '#23272E',
+  white: '#F4F1EA',
   orange: '#F08A30',
   red: '#DB4A3F',
+  purple: '#9367C9',
 };
 
 module.exports = { colors, materialColors, binColors };
