@@ -16,9 +16,9 @@ import {
 } from './support/steps';
 
 const photo = (name: string): string => path.join(SHARED_DIR, 'photos', name);
-const BOTTLE = photo('items/plastic_pet/@BOTTLE@');
-const ROOM = photo('not-waste/@ROOM@');
-const BOX_AT_BIN = photo('disposal/cardboard/@BOX@');
+const BOTTLE = photo('items/plastic_pet/trashnet-012.jpg');
+const ROOM = photo('not-waste/houses-020.jpg');
+const BOX_AT_BIN = photo('disposal/cardboard/amsterdam-001.jpg');
 
 test('acceptance 1: New account, empty data', async ({ page, server }) => {
   await server.signUp({ displayName: 'Taken Name' });
@@ -74,12 +74,12 @@ test.describe('with real photos, the model and OpenStreetMap points', () => {
     await server.halt();
     const imported = await server.cli(
       'import-osm',
-      path.join(SHARED_DIR, 'osm/@OSM@')
+      path.join(SHARED_DIR, 'osm/salzburg-2025.geojson')
     );
     await server.resume();
     expect(imported.status, imported.stderr).toBe(0);
     const { body } = await server.guest.get(
-      '/points?bbox=@BBOX@&material=plastic_pet'
+      '/points?bbox=12.95,47.82,13.15,47.9&material=plastic_pet'
     );
     bin = body.items.sort((a: Position, b: Position) => b.lat - a.lat)[0];
     await server.waitForModel();

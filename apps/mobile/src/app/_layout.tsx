@@ -11,4 +11,5 @@ keepAppForOffline([
   () => import('./(tabs)/scan'),
   () => import('./sort-result'),
   () => import('./verify'),
+  () => import('@/components/ui/pictures/drawn-item'),
 ]);

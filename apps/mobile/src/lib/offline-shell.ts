@@ -1,4 +1,4 @@
 /** A phone build has every screen in it already. */
 export function keepAppForOffline(
-  _coreRoutes: (() => Promise<unknown>)[]
+  _coreParts: (() => Promise<unknown>)[]
 ): void {}
