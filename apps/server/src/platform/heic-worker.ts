@@ -1,0 +1,6 @@
+import { parentPort, workerData } from 'node:worker_threads';
+
+import decode from 'heic-decode';
+
+const image = await decode({ buffer: workerData });
+parentPort?.postMessage(image, [image.data.buffer as ArrayBuffer]);
