@@ -141,6 +141,9 @@ test.describe('with real photos, the model and OpenStreetMap points', () => {
 
     await button(page, 'Back to Home').click();
     await expectTotal(page, 25);
+    await expect(
+      page.getByRole('heading', { name: 'Recent actions' })
+    ).toBeVisible();
     const { totals, factors } = (await user.get('/impact')).body;
     const pet = factors.find(
       ({ code }: { code: string }) => code === 'plastic_pet'

@@ -10,5 +10,4 @@ test('an unknown address leads back to Home', async ({ page }) => {
     'aria-selected',
     'true'
   );
-  await screenshot(page, 'home');
 });

@@ -1,7 +1,10 @@
 const path = require('node:path');
 
 const project = (platform) => {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  // Watch plugins are not an option of a project.
+  const { watchPlugins, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`
+  );
   return {
     ...preset,
     displayName: platform,

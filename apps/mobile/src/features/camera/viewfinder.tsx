@@ -14,7 +14,7 @@ import { colors } from '@/components/ui/colors';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
 import { haptics } from '@/lib/haptics';
-import { shrinkPhoto } from '@/lib/photos/shrink';
+import { type LocalPhoto, shrinkPhoto } from '@/lib/photos/shrink';
 import { showRetryToast } from '@/lib/toast';
 
 import type { CameraAccess } from './use-camera-access';
@@ -29,6 +29,24 @@ type Props = {
   /** Gets the address of the shrunk photo. */
   onPhoto: (uri: string) => void;
 };
+
+const FIRST_FRAME_WAIT_MS = 100;
+
+/** A browser calls its camera ready a moment before the first frame has come. */
+async function takePicture(
+  camera: CameraView,
+  triesLeft = 30
+): Promise<LocalPhoto> {
+  try {
+    return await camera.takePictureAsync({ shutterSound: false });
+  } catch (error) {
+    const isEarly =
+      (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
+    if (!isEarly || triesLeft === 0) throw error;
+    await new Promise((resolve) => setTimeout(resolve, FIRST_FRAME_WAIT_MS));
+    return takePicture(camera, triesLeft - 1);
+  }
+}
 
 export function Viewfinder({
   access,
@@ -52,11 +70,7 @@ export function Viewfinder({
     haptics.tap();
     setIsCapturing(true);
     try {
-      onPhoto(
-        await shrinkPhoto(
-          await camera.current.takePictureAsync({ shutterSound: false })
-        )
-      );
+      onPhoto(await shrinkPhoto(await takePicture(camera.current)));
     } catch {
       showRetryToast(t('captureFailed'), () => void capture());
     } finally {

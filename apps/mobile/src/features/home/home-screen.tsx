@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sendQueue } from '@/api/actions/queue-sync';
+import { useRecentActions } from '@/api/actions/use-recent-actions';
 import { useMe } from '@/api/me/use-me';
 import { refreshAfterPoints } from '@/api/query-client';
 import { FadeIn } from '@/components/ui/fade-in';
@@ -13,6 +14,7 @@ import { useIsSignedIn } from '@/store/session';
 import { GuestHome } from './components/guest-home';
 import { PendingActions } from './components/pending-actions';
 import { PointsCard } from './components/points-card';
+import { RecentActions } from './components/recent-actions';
 
 function refresh(): Promise<void> {
   void sendQueue();
@@ -23,7 +25,8 @@ function RecyclerHome(): ReactElement {
   const { t } = useTranslation('home');
   const me = useMe();
   const hasPending = usePendingActions().length > 0;
-  const isNew = me.data?.pointsEarned === 0 && !hasPending;
+  const hasActions = useRecentActions().data?.length ?? me.data?.pointsEarned;
+  const isNew = !hasActions && !hasPending;
   const name = me.data?.displayName;
   return (
     <Screen
@@ -37,6 +40,9 @@ function RecyclerHome(): ReactElement {
         </QueryState>
       </FadeIn>
       <PendingActions />
+      <FadeIn order={2}>
+        <RecentActions />
+      </FadeIn>
     </Screen>
   );
 }

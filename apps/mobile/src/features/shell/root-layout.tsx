@@ -8,11 +8,11 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { startQueueSync } from '@/api/actions/queue-sync';
-import { SessionGate } from '@/features/auth/components/session-gate';
 import { offlineCache, queryClient } from '@/api/query-client';
 import { colors } from '@/components/ui/colors';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost } from '@/components/ui/toast-host';
+import { SessionGate } from '@/features/auth/components/session-gate';
 
 import { OfflineFrame } from './components/offline-frame';
 
