@@ -1,0 +1,1 @@
+export { LearnRoute as default } from '@/features/learn/lazy-screens';

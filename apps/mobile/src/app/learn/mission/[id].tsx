@@ -1,0 +1,1 @@
+export { MissionRoute as default } from '@/features/learn/lazy-screens';

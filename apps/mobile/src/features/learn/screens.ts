@@ -1,0 +1,3 @@
+export { GameScreen } from './game-screen';
+export { LearnScreen } from './learn-screen';
+export { MissionScreen } from './mission-screen';
