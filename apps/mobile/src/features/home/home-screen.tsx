@@ -8,6 +8,7 @@ import { refreshAfterPoints } from '@/api/query-client';
 import { FadeIn } from '@/components/ui/fade-in';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
+import { LearnCard } from '@/features/learn/components/learn-card';
 import { usePendingActions } from '@/store/queue';
 import { useIsSignedIn } from '@/store/session';
 
@@ -40,6 +41,9 @@ function RecyclerHome(): ReactElement {
         </QueryState>
       </FadeIn>
       <PendingActions />
+      <FadeIn order={1}>
+        <LearnCard />
+      </FadeIn>
       <FadeIn order={2}>
         <RecentActions />
       </FadeIn>

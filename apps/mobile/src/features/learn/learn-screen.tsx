@@ -24,7 +24,7 @@ import { MasteryList } from './components/mastery-list';
 import { MissionPath } from './components/mission-path';
 import { GAME_PICTURES, PictureStage } from './components/picture-stage';
 import { PracticeNotice } from './components/stakes';
-import { hoursUntilReset } from './reset-time';
+import { hoursUntilReset } from '@/lib/reset-time';
 import { useProgress } from './use-progress';
 
 export function LearnScreen(): ReactElement {

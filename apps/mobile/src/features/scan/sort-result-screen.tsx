@@ -16,6 +16,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { LessonLink } from '@/features/learn/components/lesson-link';
 import { signInThen } from '@/store/after-sign-in';
 import { type SortedItem, useCurrentItem } from '@/store/current-item';
 import { useIsSignedIn } from '@/store/session';
@@ -129,6 +130,7 @@ export function SortResultScreen(): ReactElement {
       <FadeIn order={2} style={{ gap: 16 }}>
         {advice.steps.length > 0 && <StepsCard steps={advice.steps} />}
         <SmallPrint advice={advice} country={country} />
+        <LessonLink material={item.material} />
       </FadeIn>
     </Screen>
   );

@@ -3,6 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LearnCard } from '@/features/learn/components/learn-card';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -46,6 +47,7 @@ export function GuestHome(): ReactElement {
           />
         </Card>
       </FadeIn>
+      <LearnCard />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { Loading } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
 
-import { hoursUntilReset } from '../reset-time';
+import { hoursUntilReset } from '@/lib/reset-time';
 import type { GameSession } from '../use-game-session';
 import { PracticeNotice } from './stakes';
 

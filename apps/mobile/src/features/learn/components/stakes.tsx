@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { signInThen } from '@/store/after-sign-in';
 
-import { hoursUntilReset } from '../reset-time';
+import { hoursUntilReset } from '@/lib/reset-time';
 import type { GameSession } from '../use-game-session';
 
 export function PracticeNotice({

@@ -4,13 +4,13 @@ import {
   HOURLY_VISIT_CAP,
   POINTS_PER_ITEM,
 } from '@recycling/core/actions/award';
-import { HOUR_MS, nextUtcDayStart } from '@recycling/core/time/periods';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text, type TextLook } from '@/components/ui/text';
+import { hoursUntilReset } from '@/lib/reset-time';
 
 function Line({
   label,
@@ -27,11 +27,6 @@ function Line({
       </Text>
     </View>
   );
-}
-
-function hoursUntilReset(): number {
-  const now = new Date();
-  return Math.ceil((nextUtcDayStart(now).getTime() - now.getTime()) / HOUR_MS);
 }
 
 /** The arithmetic behind an award, above all a zero. */
