@@ -19,12 +19,12 @@ import { PillSwitch } from '@/components/ui/pill-switch';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { hoursUntilReset } from '@/lib/reset-time';
 
 import { MasteryList } from './components/mastery-list';
 import { MissionPath } from './components/mission-path';
 import { GAME_PICTURES, PictureStage } from './components/picture-stage';
 import { PracticeNotice } from './components/stakes';
-import { hoursUntilReset } from '@/lib/reset-time';
 import { useProgress } from './use-progress';
 
 export function LearnScreen(): ReactElement {

@@ -3,7 +3,6 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LearnCard } from '@/features/learn/components/learn-card';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -13,6 +12,7 @@ import { FadeIn } from '@/components/ui/fade-in';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { LearnCard } from '@/features/learn/components/learn-card';
 import { signInThen } from '@/store/after-sign-in';
 
 export function GuestHome(): ReactElement {

@@ -9,8 +9,8 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Loading } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
-
 import { hoursUntilReset } from '@/lib/reset-time';
+
 import type { GameSession } from '../use-game-session';
 import { PracticeNotice } from './stakes';
 

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { hoursUntilReset } from '@/lib/reset-time';
 import { signInThen } from '@/store/after-sign-in';
 
-import { hoursUntilReset } from '@/lib/reset-time';
 import type { GameSession } from '../use-game-session';
 
 export function PracticeNotice({
