@@ -129,6 +129,21 @@ test('a guest practises for nothing, and is asked before leaving a round', async
   await expect(button(page, 'Play')).toBeVisible();
 });
 
+test('offline, a round is dealt on the phone and says that it pays nothing', async ({
+  page,
+  context,
+  signIn,
+}) => {
+  await signIn({ country: 'FR' });
+  await page.goto('/learn/game/sort-quiz');
+  await expect(page.getByText(/This round counts/)).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await expect(page.getByText(/Offline you can practise/)).toBeVisible();
+  await button(page, 'Play').click();
+  await expect(page.getByText('Where does it go in France?')).toBeVisible();
+});
+
 test.describe('with motion', () => {
   test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
