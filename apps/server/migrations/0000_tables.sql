@@ -56,6 +56,46 @@ CREATE TABLE "actions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "game_plays" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"game_id" text NOT NULL,
+	"score" integer NOT NULL,
+	"points" integer NOT NULL,
+	"reason" text NOT NULL,
+	"correct" integer NOT NULL,
+	"total" integer NOT NULL,
+	"is_best" boolean NOT NULL,
+	"played_on" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "game_records" (
+	"user_id" uuid NOT NULL,
+	"game_id" text NOT NULL,
+	"best_score" integer DEFAULT 0 NOT NULL,
+	"passed" boolean DEFAULT false NOT NULL,
+	"last_paid_on" date,
+	CONSTRAINT "game_records_user_id_game_id_pk" PRIMARY KEY("user_id","game_id")
+);
+--> statement-breakpoint
+CREATE TABLE "game_rounds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"game_id" text NOT NULL,
+	"is_practice" boolean NOT NULL,
+	"deal" jsonb NOT NULL,
+	"dealt_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "item_memories" (
+	"user_id" uuid NOT NULL,
+	"item_id" text NOT NULL,
+	"step" integer NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"answered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "item_memories_user_id_item_id_pk" PRIMARY KEY("user_id","item_id")
+);
+--> statement-breakpoint
 CREATE TABLE "scores" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"country" text NOT NULL,
@@ -99,6 +139,12 @@ CREATE TABLE "points" (
 	CONSTRAINT "points_osmId_unique" UNIQUE("osm_id")
 );
 --> statement-breakpoint
+CREATE TABLE "used_proofs" (
+	"key" integer NOT NULL,
+	"bits" text NOT NULL,
+	CONSTRAINT "used_proofs_key_bits_pk" PRIMARY KEY("key","bits")
+);
+--> statement-breakpoint
 CREATE TABLE "scans" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -120,6 +166,10 @@ CREATE TABLE "rate_counters" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "actions" ADD CONSTRAINT "actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_plays" ADD CONSTRAINT "game_plays_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_records" ADD CONSTRAINT "game_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_rounds" ADD CONSTRAINT "game_rounds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_memories" ADD CONSTRAINT "item_memories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scores" ADD CONSTRAINT "scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -138,6 +188,10 @@ CREATE INDEX "actions_paid" ON "actions" USING btree ("user_id","created_at") WH
 CREATE INDEX "actions_unverified" ON "actions" USING btree ("user_id","scan_id") WHERE "actions"."status" <> 'verified';--> statement-breakpoint
 CREATE INDEX "actions_pending" ON "actions" USING btree ("created_at") WHERE "actions"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "actions_at_point" ON "actions" USING btree ("point_id") WHERE "actions"."point_id" is not null;--> statement-breakpoint
+CREATE INDEX "game_plays_user_id_index" ON "game_plays" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "game_pays_once_a_day" ON "game_plays" USING btree ("user_id","game_id","played_on") WHERE "game_plays"."points" > 0;--> statement-breakpoint
+CREATE INDEX "game_rounds_user_id_index" ON "game_rounds" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "game_rounds_dealt_at_index" ON "game_rounds" USING btree ("dealt_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_pays_once" ON "ledger" USING btree ("user_id","reason","ref_id","is_reversal");--> statement-breakpoint
 CREATE INDEX "ledger_user_id_created_at_id_index" ON "ledger" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
