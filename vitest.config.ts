@@ -1,6 +1,6 @@
 import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
-import { lacksPostgres } from './apps/server/testing/needs';
+import { lacksPostgres } from './apps/server/testing/needs.ts';
 
 // `*.once.test.ts` holds server tests that the choice of database cannot affect, such as the model's or a parser's.
 const onEngine = (

@@ -1,6 +1,6 @@
 import { FEATURES } from './features/all';
 import type { Services } from './features/feature';
-import { createRecogniser } from './features/recognition/recogniser';
+import { Recogniser } from './features/recognition/recogniser';
 import { openPlatform, type PlatformOptions } from './platform/platform';
 import type { Settings } from './platform/settings';
 
@@ -9,7 +9,7 @@ export async function openServices(
   options?: PlatformOptions
 ): Promise<Services> {
   const platform = await openPlatform(settings, options);
-  const services = { ...platform, recogniser: createRecogniser(platform) };
+  const services = { ...platform, recogniser: new Recogniser(platform) };
   await platform.database.exclusively(async () => {
     for (const feature of FEATURES) await feature.prepare?.(services);
   });

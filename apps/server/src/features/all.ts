@@ -1,15 +1,21 @@
 import { accountsFeature } from './accounts';
 import { actionsFeature } from './actions';
 import type { Feature } from './feature';
+import { gamesFeature } from './games';
 import { healthFeature } from './health';
 import { ledgerFeature } from './ledger';
+import { materialsFeature } from './materials';
 import { mediaFeature } from './media';
+import { scansFeature } from './scans';
 
 export const FEATURES: readonly Feature[] = [
   accountsFeature,
   actionsFeature,
+  gamesFeature,
   healthFeature,
   ledgerFeature,
+  materialsFeature,
   mediaFeature,
+  scansFeature,
   // Keep one feature a line, in alphabetical order.
 ];

@@ -32,6 +32,9 @@ const settingsSchema = z.object({
   MODEL_DIR: folder.prefault(
     path.join(cacheHome, 'gamified-recycling', 'models')
   ),
+  HF_ENDPOINT: z
+    .url({ protocol: /^https?$/ })
+    .default('https://huggingface.co'),
   MAP_TILE_URL: z
     .string()
     .regex(/^https?:\/\/.*\{z\}/, 'must look like https://host/{z}/{x}/{y}.png')

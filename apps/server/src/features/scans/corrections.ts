@@ -1,3 +1,4 @@
+import { itemById } from '@recycling/core/catalogue/items';
 import { MATERIAL_NAMES } from '@recycling/core/materials/codes';
 import type { ScanCorrection } from '@recycling/core/scans/schemas';
 import { and, eq } from 'drizzle-orm';
@@ -11,12 +12,14 @@ export async function correctScan(
   scan: { id: string; userId: string },
   { materialCode, itemId }: ScanCorrection
 ): Promise<boolean> {
+  const named = itemById(itemId);
+  const item = named?.material === materialCode ? named : undefined;
   const corrected = await db
     .update(scans)
     .set({
       materialCode,
-      itemId: itemId ?? null,
-      itemName: MATERIAL_NAMES[materialCode],
+      itemId: item?.id ?? null,
+      itemName: item?.name ?? MATERIAL_NAMES[materialCode],
       correctedByUser: true,
     })
     .where(and(eq(scans.id, scan.id), eq(scans.userId, scan.userId)))
