@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { description, name, version } from '../../../../package.json';
 import { OperatorError, rootCause } from '../platform/errors';
+import { addDemoCommand } from './demo';
 import { addModeratorCommand } from './moderator';
 import { addServeCommand } from './serve';
 
@@ -11,6 +12,7 @@ const program = new Command(name)
   .showHelpAfterError();
 
 addServeCommand(program);
+addDemoCommand(program);
 addModeratorCommand(program);
 
 try {

@@ -71,19 +71,6 @@ export const actionSchema = z.object({
 });
 export type RecyclingAction = z.infer<typeof actionSchema>;
 
-/** The two lists are filled only in the reply that verified the action, not in a repeat of it. */
-export const actionReplySchema = actionSchema.extend({
-  unlockedAchievements: z.array(
-    z.object({ id: z.string(), title: z.string(), icon: z.string() })
-  ),
-  completedChallenges: z.array(
-    z.object({ id: z.string(), title: z.string(), rewardPoints: z.number() })
-  ),
-});
-export type ActionReply = z.infer<typeof actionReplySchema>;
-export type UnlockedAchievement = ActionReply['unlockedAchievements'][number];
-export type CompletedChallenge = ActionReply['completedChallenges'][number];
-
 export const actionsQuerySchema = pageQuerySchema.extend({
   status: z.enum(ACTION_STATUSES).optional(),
   material: materialCodeSchema.optional(),

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import { actionReplySchema } from '../actions/schemas';
 import { idSchema } from '../http/envelopes';
 import { BIN_COLOURS } from '../sorting/bin';
 
@@ -132,7 +131,6 @@ export const gamePlaySchema = z.object({
   correct: z.number(),
   total: z.number(),
   isBest: z.boolean(),
-  unlocked: actionReplySchema.shape.unlockedAchievements,
 });
 export type GamePlay = z.infer<typeof gamePlaySchema>;
 

@@ -1,4 +1,4 @@
-import type { ActionReply } from '@recycling/core/actions/schemas';
+import type { RecyclingAction } from '@recycling/core/actions/schemas';
 
 import { discardPhoto, keptPhotoUri } from '@/lib/photos/kept';
 import { type QueuedAction, saveEntry } from '@/store/queue';
@@ -10,7 +10,7 @@ import { api, bearer } from '../client';
 import { uploadPhoto } from '../media/upload-photo';
 
 export type Verdict =
-  | { status: 'verified'; action: ActionReply }
+  | { status: 'verified'; action: RecyclingAction }
   | ({ status: 'rejected' } & Rejection);
 
 const UNACCEPTABLE = [400, 409, 413, 415, 422];
@@ -38,7 +38,7 @@ export async function submitEntry(
   entry: QueuedAction
 ): Promise<Verdict | null> {
   try {
-    const { data: action } = await api.post<ActionReply>(
+    const { data: action } = await api.post<RecyclingAction>(
       '/actions',
       await withPhotoUploaded(session, entry),
       {

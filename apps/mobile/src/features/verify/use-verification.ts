@@ -1,6 +1,6 @@
 import type {
   ActionPayload,
-  ActionReply,
+  RecyclingAction,
 } from '@recycling/core/actions/schemas';
 import { checkFix } from '@recycling/core/geo/presence';
 import { randomUUID } from 'expo-crypto';
@@ -23,7 +23,7 @@ export type Stage =
   | { name: 'choosing' | 'location_denied' | 'pending' }
   | { name: 'checking'; method: Method }
   | { name: 'refused'; method: Method; rejection: Rejection }
-  | { name: 'verified'; action: ActionReply };
+  | { name: 'verified'; action: RecyclingAction };
 
 export type Verification = {
   stage: Stage;

@@ -2,7 +2,11 @@ import { DAY_MS, MINUTE_MS } from '@recycling/core/time/periods';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { createClient } from '../../../testing/client';
+import { eq } from 'drizzle-orm';
+import { placeBin } from '../../../testing/sample-points';
+import { ledger } from '../ledger/tables';
+import { fileKey } from '../media/photos';
+import { actionAt, createClient } from '../../../testing/client';
 import { latestCode } from '../../../testing/mailbox';
 import { useTestServer } from '../../../testing/test-server';
 import { sessions, signInCodes } from './tables';
@@ -176,4 +180,31 @@ describe('photos', () => {
     await owner.put('/me', { avatarUrl: null });
     expect((await server.guest.get(url)).status).toBe(404);
   });
+});
+
+it('deletes an account with its ledger, photos, mail and sessions', async () => {
+  const user = await server.signUp();
+  await user.post(
+    '/actions',
+    actionAt(await placeBin(server), {}, server.clock.now())
+  );
+  const jpeg = await sharp({
+    create: { width: 64, height: 64, channels: 3, background: 'teal' },
+  })
+    .jpeg()
+    .toBuffer();
+  const key = fileKey(
+    (await user.upload('/media', jpeg)).body.url.split('/').at(-1)
+  );
+  const { db, files } = server.services;
+  const traces = async () => [
+    await files.exists(key),
+    await db.$count(ledger, eq(ledger.userId, user.id)),
+  ];
+  expect(await traces()).toEqual([true, 1]);
+
+  expect((await user.call('DELETE', '/me')).status).toBe(200);
+  expect(await traces()).toEqual([false, 0]);
+  expect((await user.get('/me')).status).toBe(401);
+  expect(() => latestCode(server.dataDir, user.email)).toThrow('No mail');
 });

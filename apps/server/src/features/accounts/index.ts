@@ -11,6 +11,7 @@ import * as z from 'zod';
 
 import { viewerOf } from '../../http/api';
 import type { Feature } from '../feature';
+import { deleteAccount } from './deletion';
 import { startSession } from './sessions';
 import { sendSignInCode, spendSignInCode } from './sign-in-codes';
 import { sessions, signInCodes } from './tables';
@@ -96,6 +97,21 @@ export const accountsFeature: Feature = {
         const { id } = viewerOf(request);
         await changeProfile(db, id, request.body);
         return readUser(db, id, clock.now());
+      }
+    );
+
+    api.delete(
+      '/me',
+      {
+        config: { access: 'account' },
+        schema: {
+          summary: 'Delete the account and all that identifies its owner',
+          response: { 200: z.object({}) },
+        },
+      },
+      async (request) => {
+        await deleteAccount(services, viewerOf(request).id);
+        return {};
       }
     );
   },

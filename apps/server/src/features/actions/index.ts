@@ -1,5 +1,4 @@
 import {
-  actionReplySchema,
   actionSchema,
   actionsQuerySchema,
   queueEntrySchema,
@@ -27,7 +26,7 @@ export const actionsFeature: Feature = {
           summary:
             'Verify a disposal; a repeated clientId gets its first verdict again',
           body: queueEntrySchema,
-          response: { 200: actionReplySchema },
+          response: { 200: actionSchema },
         },
       },
       (request) => submit(memberOf(request).id, request.body)

@@ -1,4 +1,4 @@
-import type { ActionReply } from '@recycling/core/actions/schemas';
+import type { RecyclingAction } from '@recycling/core/actions/schemas';
 import { effectiveTime } from '@recycling/core/actions/timing';
 import { inArray, sql } from 'drizzle-orm';
 
@@ -6,8 +6,6 @@ import { unauthenticated } from '../../http/api';
 import type { Db } from '../../platform/database/database';
 import { insertRows } from '../../platform/database/rows';
 import { lockUsers } from '../accounts/users';
-import { unlockByActions } from '../achievements/unlock';
-import { advanceChallenges } from '../challenges/progress';
 import { addToImpact } from '../impact/roll-up';
 import { payPoints } from '../ledger/pay';
 import { confirmByVisits } from '../points/confirmations';
@@ -25,11 +23,6 @@ import {
   scanOf,
   type Verdict,
 } from './verdict';
-
-type Rewards = Pick<
-  ActionReply,
-  'unlockedAchievements' | 'completedChallenges'
->;
 
 async function store(tx: Db, drafts: readonly Draft[]): Promise<void> {
   const replaced = drafts
@@ -56,13 +49,11 @@ async function store(tx: Db, drafts: readonly Draft[]): Promise<void> {
   }
 }
 
-/** Everything that follows from verified actions. Returns what each one completed or unlocked, by its id. */
 async function reward(
   tx: Db,
   verified: readonly VerifiedAction[],
   now: Date
-): Promise<Map<string, Rewards>> {
-  if (verified.length === 0) return new Map();
+): Promise<void> {
   await payPoints(
     tx,
     verified.map(({ id, userId, points }) => ({
@@ -74,22 +65,6 @@ async function reward(
     now
   );
   await addToImpact(tx, verified);
-  const completed = await advanceChallenges(tx, verified, now);
-  const unlocked = await unlockByActions(tx, verified, now);
-  const lastOfUser = new Map(verified.map(({ id, userId }) => [userId, id]));
-  return new Map(
-    verified.map(({ id }) => [
-      id,
-      {
-        completedChallenges: completed.filter(
-          ({ actionId }) => actionId === id
-        ),
-        unlockedAchievements: unlocked.filter(
-          ({ userId }) => lastOfUser.get(userId) === id
-        ),
-      },
-    ])
-  );
 }
 
 /**
@@ -100,7 +75,7 @@ export async function settleActions(
   tx: Db,
   submissions: readonly Submission[],
   now: Date
-): Promise<ActionReply[]> {
+): Promise<RecyclingAction[]> {
   const inReach = await pointsInReach(tx, submissions);
   const users = new Map(
     (
@@ -164,11 +139,6 @@ export async function settleActions(
       isAtUnconfirmedPoint && pointId ? { userId, pointId } : []
   );
   if (visits.length > 0) await confirmByVisits(tx, visits, now);
-  const rewards = await reward(tx, verified, now);
-  return outcomes.map((action) => ({
-    ...presentAction(action),
-    unlockedAchievements: [],
-    completedChallenges: [],
-    ...rewards.get(action.id),
-  }));
+  if (verified.length > 0) await reward(tx, verified, now);
+  return outcomes.map(presentAction);
 }

@@ -1,4 +1,7 @@
-import type { ActionReply, QueueEntry } from '@recycling/core/actions/schemas';
+import type {
+  RecyclingAction,
+  QueueEntry,
+} from '@recycling/core/actions/schemas';
 import { eq } from 'drizzle-orm';
 
 import { batched } from '../../platform/batcher';
@@ -19,7 +22,7 @@ import { refuseOutright, scanOf } from './verdict';
 export type SubmitAction = (
   userId: string,
   entry: QueueEntry
-) => Promise<ActionReply>;
+) => Promise<RecyclingAction>;
 
 /** Inference is slow, so it runs before the transaction, and only when the verdict will depend on it. */
 async function withJudgedPhoto(

@@ -15,7 +15,6 @@ import { and, eq } from 'drizzle-orm';
 import type { Member } from '../../http/api';
 import type { Db } from '../../platform/database/database';
 import { ApiError, notFound } from '../../platform/errors';
-import { type Deed, unlockByDeeds } from '../achievements/unlock';
 import { payPoints } from '../ledger/pay';
 import { readMemories, saveMemories } from './memories';
 import { ROUND_LIFE_MS } from './rounds';
@@ -59,7 +58,7 @@ async function takeRound(
     throw new ApiError(409, {
       code: 'already_scored',
       message: 'This round has already been scored.',
-      play: { ...play, unlocked: [] },
+      play,
     });
   }
   const elapsedMs = now.getTime() - round.dealtAt.getTime();
@@ -150,15 +149,5 @@ export async function scorePlay(
     now
   );
 
-  const deeds: Deed[] = [];
-  if (game.kind === 'game' && score > 0) deeds.push('game_played');
-  if (passed && !record.passed) deeds.push('mission_passed');
-  return {
-    ...play,
-    unlocked: await unlockByDeeds(
-      tx,
-      deeds.map((deed) => ({ userId, deed })),
-      now
-    ),
-  };
+  return play;
 }

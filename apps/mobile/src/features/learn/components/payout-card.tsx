@@ -1,5 +1,4 @@
 import { GAME_POINTS } from '@recycling/core/games/payout';
-import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,28 +50,18 @@ export function PayoutCard({
   }
   if (!play) return <Loading />;
   return (
-    <>
-      <Card className="items-center gap-1">
-        <Text variant="figure" tone={play.points > 0 ? 'gold' : 'muted'}>
-          {t('plus', { count: play.points })}
-        </Text>
-        <Text className="text-center">
-          {t(`payout.${play.reason}`, {
-            correct: play.correct,
-            total: play.total,
-            most: GAME_POINTS,
-            hours: hoursUntilReset(),
-          })}
-        </Text>
-      </Card>
-      {play.unlocked.map(({ id, title }) => (
-        <Notice
-          key={id}
-          icon={Award}
-          title={t('result.unlocked')}
-          body={title}
-        />
-      ))}
-    </>
+    <Card className="items-center gap-1">
+      <Text variant="figure" tone={play.points > 0 ? 'gold' : 'muted'}>
+        {t('plus', { count: play.points })}
+      </Text>
+      <Text className="text-center">
+        {t(`payout.${play.reason}`, {
+          correct: play.correct,
+          total: play.total,
+          most: GAME_POINTS,
+          hours: hoursUntilReset(),
+        })}
+      </Text>
+    </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { ActionReply } from '@recycling/core/actions/schemas';
+import type { RecyclingAction } from '@recycling/core/actions/schemas';
 import Flag from 'lucide-react-native/icons/flag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
@@ -17,7 +17,11 @@ import { Text } from '@/components/ui/text';
 import { AwardCard } from './award-card';
 import { OutcomeFrame } from './outcome-frame';
 
-export function Celebration({ action }: { action: ActionReply }): ReactElement {
+export function Celebration({
+  action,
+}: {
+  action: RecyclingAction;
+}): ReactElement {
   const { t } = useTranslation('verify', { keyPrefix: 'success' });
   const { points, quantity, itemName, award } = action;
   const gain = (count: number): string =>
