@@ -67,9 +67,6 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     );
   }
   void app.register((api: Api) => serveApi(api, services), { prefix: '/api' });
-  void app.register(async (root) => {
-    for (const feature of FEATURES) feature.rootRoutes?.(root, services);
-  });
   void app.register((web) => serveWebApp(web, settings));
   return app;
 }

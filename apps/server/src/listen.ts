@@ -27,14 +27,10 @@ export async function listen(services: Services): Promise<void> {
     });
 
   const { port } = app.server.address() as AddressInfo;
-  // Browsers allow passkeys on a name, never on a bare IP address.
-  const isLocal = ['127.0.0.1', '0.0.0.0', '::', '::1'].includes(settings.HOST);
   const host = settings.HOST.includes(':')
     ? `[${settings.HOST}]`
     : settings.HOST;
-  print(
-    `Gamified Recycling is running at http://${host}:${port}${isLocal ? ` (for passkeys, open it as localhost:${port})` : ''}`
-  );
+  print(`Gamified Recycling is running at http://${host}:${port}`);
   if (mailer.delivery === 'terminal')
     print('SMTP_URL is not set, so sign-in codes are printed here.');
 

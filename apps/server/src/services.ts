@@ -1,4 +1,3 @@
-import { FEATURES } from './features/all';
 import type { Services } from './features/feature';
 import { Recogniser } from './features/recognition/recogniser';
 import { openPlatform, type PlatformOptions } from './platform/platform';
@@ -9,11 +8,7 @@ export async function openServices(
   options?: PlatformOptions
 ): Promise<Services> {
   const platform = await openPlatform(settings, options);
-  const services = { ...platform, recogniser: new Recogniser(platform) };
-  await platform.database.exclusively(async () => {
-    for (const feature of FEATURES) await feature.prepare?.(services);
-  });
-  return services;
+  return { ...platform, recogniser: new Recogniser(platform) };
 }
 
 export async function closeServices({

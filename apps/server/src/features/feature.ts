@@ -14,9 +14,5 @@ export type Services = Platform & {
 export type Feature = {
   /** Paths are relative to `/api`. */
   routes(api: Api, services: Services): void | Promise<void>;
-  /** Public files outside `/api`, such as `/.well-known/…`. */
-  rootRoutes?(root: Api, services: Services): void;
-  /** Runs at every start, after the migrations. */
-  prepare?(services: Services): Promise<void>;
   jobs?: Job<Services>[];
 };

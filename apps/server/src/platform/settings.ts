@@ -14,7 +14,6 @@ const cacheHome =
 const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4100),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   TRUST_PROXY: z.string().optional(),
   DATA_DIR: folder.prefault('data'),
   DATABASE_URL: z

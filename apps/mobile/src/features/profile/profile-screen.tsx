@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDeleteAccount, useSignOut } from '@/api/me/use-leaving';
 import { useCountry } from '@/api/me/use-country';
+import { useDeleteAccount, useSignOut } from '@/api/me/use-leaving';
 import { useMe, useUpdateMe } from '@/api/me/use-me';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';

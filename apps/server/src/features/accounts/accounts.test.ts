@@ -1,14 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@recycling/core/time/periods';
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { eq } from 'drizzle-orm';
-import { placeBin } from '../../../testing/sample-points';
-import { ledger } from '../ledger/tables';
-import { fileKey } from '../media/photos';
 import { actionAt, createClient } from '../../../testing/client';
 import { latestCode } from '../../../testing/mailbox';
+import { placeBin } from '../../../testing/sample-points';
 import { useTestServer } from '../../../testing/test-server';
+import { ledger } from '../ledger/tables';
+import { fileKey } from '../media/photos';
 import { sessions, signInCodes } from './tables';
 
 const server = useTestServer();

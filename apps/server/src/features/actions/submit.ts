@@ -1,6 +1,6 @@
 import type {
-  RecyclingAction,
   QueueEntry,
+  RecyclingAction,
 } from '@recycling/core/actions/schemas';
 import { eq } from 'drizzle-orm';
 

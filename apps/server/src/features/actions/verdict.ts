@@ -12,8 +12,8 @@ import {
 
 import type { Db } from '../../platform/database/database';
 import {
-  nearestDistanceM,
   type NearbyPoint,
+  nearestDistanceM,
   pointsWithin,
 } from '../points/nearby';
 import { claimProof } from '../proofs/judge';

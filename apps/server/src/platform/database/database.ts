@@ -12,14 +12,6 @@ export type Database = {
   db: Db;
   /** Plain SQL; without values it may hold several statements. */
   query(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
-  /**
-   * Hears every instance's `pg_notify` on a channel. After a lost connection it is called with null, since messages
-   * may have been missed.
-   */
-  listen(
-    channel: string,
-    hear: (payload: string | null) => void
-  ): Promise<void>;
   /** Runs start-up work on one instance at a time. */
   exclusively(work: () => Promise<void>): Promise<void>;
   migrate(): Promise<void>;

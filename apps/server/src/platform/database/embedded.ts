@@ -75,7 +75,6 @@ export async function openEmbedded(dataDir: string): Promise<Database> {
       values?.length
         ? client.query(text, values)
         : { rows: (await client.exec(text)).flatMap(({ rows }) => rows) },
-    listen: async (channel, hear) => void (await client.listen(channel, hear)),
     exclusively: (work) => work(),
     migrate: () => migrate(db, { migrationsFolder: MIGRATIONS_DIR }),
     async close() {

@@ -8,47 +8,8 @@ import { MIGRATIONS_DIR } from '../paths';
 import type { Database } from './database';
 
 const START_UP_LOCK = 4_100_001;
-const RECONNECT_MS = 1_000;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-
-type Listener = { hear(payload: string | null): void; channel: string };
-
-/** Holds a connection of its own for one LISTEN, and gets it back when the database restarts. */
-async function keepListening(
-  config: pg.ClientConfig,
-  { channel, hear }: Listener
-): Promise<() => Promise<void>> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let stopped = false;
-
-  async function connect(): Promise<void> {
-    client = new pg.Client(config);
-    client.on('error', () => {});
-    client.on('notification', ({ payload }) => hear(payload ?? ''));
-    client.once('end', () => {
-      if (!stopped)
-        retry = setTimeout(
-          () =>
-            connect().then(
-              () => hear(null),
-              () => client.end()
-            ),
-          RECONNECT_MS
-        );
-    });
-    await client.connect();
-    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
-  }
-
-  await connect();
-  return () => {
-    stopped = true;
-    clearTimeout(retry);
-    return client.end();
-  };
-}
 
 export async function openPostgres(
   url: string,
@@ -75,7 +36,6 @@ export async function openPostgres(
     );
   });
   const db = drizzle({ client: pool, casing: 'snake_case' });
-  const listeners: (() => Promise<void>)[] = [];
 
   async function exclusively(work: () => Promise<void>): Promise<void> {
     const holder = await pool.connect();
@@ -91,13 +51,9 @@ export async function openPostgres(
     engine: 'postgres',
     db,
     query: (text, values) => pool.query(text, values),
-    listen: async (channel, hear) =>
-      void listeners.push(await keepListening(config, { channel, hear })),
     exclusively,
     migrate: () =>
       exclusively(() => migrate(db, { migrationsFolder: MIGRATIONS_DIR })),
-    async close() {
-      await Promise.all([pool.end(), ...listeners.map((stop) => stop())]);
-    },
+    close: () => pool.end(),
   };
 }

@@ -1,18 +1,13 @@
 import type { RecyclingAction } from '@recycling/core/actions/schemas';
-import Flag from 'lucide-react-native/icons/flag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
 import { colors } from '@/components/ui/colors';
 import { Confetti } from '@/components/ui/confetti';
 import { CountUp } from '@/components/ui/count-up';
 import { FadeIn } from '@/components/ui/fade-in';
-import { IconDisc } from '@/components/ui/icon-disc';
-import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
 
 import { AwardCard } from './award-card';
 import { OutcomeFrame } from './outcome-frame';
@@ -49,24 +44,6 @@ export function Celebration({
             <AwardCard award={award} quantity={quantity} />
           </FadeIn>
         )}
-        {action.completedChallenges.map(({ id, title, rewardPoints }) => (
-          <FadeIn key={id} order={6}>
-            <Card className="py-2">
-              <ListRow
-                title={title}
-                subtitle={t('challenge')}
-                left={
-                  <IconDisc icon={Flag} color={colors.gold.DEFAULT} size={44} />
-                }
-                right={
-                  <Text variant="strong" tone="gold">
-                    {gain(rewardPoints)}
-                  </Text>
-                }
-              />
-            </Card>
-          </FadeIn>
-        ))}
       </OutcomeFrame>
       {points > 0 && <Confetti />}
     </View>
