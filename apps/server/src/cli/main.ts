@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { description, name, version } from '../../../../package.json';
 import { OperatorError, rootCause } from '../platform/errors';
 import { addDemoCommand } from './demo';
+import { addImportOsmCommand } from './import-osm';
 import { addModeratorCommand } from './moderator';
 import { addServeCommand } from './serve';
 
@@ -13,6 +14,7 @@ const program = new Command(name)
 
 addServeCommand(program);
 addDemoCommand(program);
+addImportOsmCommand(program);
 addModeratorCommand(program);
 
 try {
