@@ -3,6 +3,7 @@ import { actionsFeature } from './actions';
 import type { Feature } from './feature';
 import { gamesFeature } from './games';
 import { healthFeature } from './health';
+import { impactFeature } from './impact';
 import { ledgerFeature } from './ledger';
 import { materialsFeature } from './materials';
 import { mediaFeature } from './media';
@@ -13,6 +14,7 @@ export const FEATURES: readonly Feature[] = [
   actionsFeature,
   gamesFeature,
   healthFeature,
+  impactFeature,
   ledgerFeature,
   materialsFeature,
   mediaFeature,
