@@ -7,6 +7,7 @@ import { impactFeature } from './impact';
 import { ledgerFeature } from './ledger';
 import { materialsFeature } from './materials';
 import { mediaFeature } from './media';
+import { pointsFeature } from './points';
 import { scansFeature } from './scans';
 
 export const FEATURES: readonly Feature[] = [
@@ -18,6 +19,7 @@ export const FEATURES: readonly Feature[] = [
   ledgerFeature,
   materialsFeature,
   mediaFeature,
+  pointsFeature,
   scansFeature,
   // Keep one feature a line, in alphabetical order.
 ];
