@@ -131,6 +131,14 @@ CREATE TABLE "media" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "point_votes" (
+	"point_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"reason" text,
+	CONSTRAINT "point_votes_point_id_user_id_kind_pk" PRIMARY KEY("point_id","user_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "points" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -145,6 +153,7 @@ CREATE TABLE "points" (
 	"hidden" boolean DEFAULT false NOT NULL,
 	"confirmations" integer DEFAULT 0 NOT NULL,
 	"reports" integer DEFAULT 0 NOT NULL,
+	"photo_id" uuid,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "points_osmId_unique" UNIQUE("osm_id")
 );
@@ -184,7 +193,10 @@ ALTER TABLE "impact_weeks" ADD CONSTRAINT "impact_weeks_user_id_users_id_fk" FOR
 ALTER TABLE "scores" ADD CONSTRAINT "scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_votes" ADD CONSTRAINT "point_votes_point_id_points_id_fk" FOREIGN KEY ("point_id") REFERENCES "public"."points"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_votes" ADD CONSTRAINT "point_votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points" ADD CONSTRAINT "points_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points" ADD CONSTRAINT "points_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -206,7 +218,9 @@ CREATE INDEX "game_rounds_dealt_at_index" ON "game_rounds" USING btree ("dealt_a
 CREATE UNIQUE INDEX "ledger_pays_once" ON "ledger" USING btree ("user_id","reason","ref_id","is_reversal");--> statement-breakpoint
 CREATE INDEX "ledger_user_id_created_at_id_index" ON "ledger" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "point_votes_user_id_index" ON "point_votes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "points_on_map" ON "points" USING gist (point("lng", "lat")) WHERE "points"."status" <> 'removed' and not "points"."hidden";--> statement-breakpoint
+CREATE INDEX "points_photo_id_index" ON "points" USING btree ("photo_id") WHERE "points"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "points_added_by_index" ON "points" USING btree ("added_by") WHERE "points"."added_by" is not null;--> statement-breakpoint
 CREATE INDEX "scans_user_id_created_at_index" ON "scans" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "scans_photo_id_index" ON "scans" USING btree ("photo_id") WHERE "scans"."photo_id" is not null;
