@@ -150,6 +150,11 @@ test.describe('with real photos, the model and OpenStreetMap points', () => {
     );
     expect(totals.weightKg).toBeCloseTo(2 * pet.defaultItemKg, 6);
     await screenshot(page, 'home');
+
+    const gain = '2 items, 36 g recycled, 42 g CO₂e avoided';
+    await button(page, `Your impact: ${gain}`).click();
+    await expect(page.getByRole('img', { name: gain })).toBeVisible();
+    await screenshot(page, 'impact');
   });
 
   test('acceptance 4: Too far away', async ({ page, signIn, standAt }) => {

@@ -8,6 +8,7 @@ import { refreshAfterPoints } from '@/api/query-client';
 import { FadeIn } from '@/components/ui/fade-in';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
+import { ImpactSummaryCard } from '@/features/impact/components/impact-summary-card';
 import { LearnCard } from '@/features/learn/components/learn-card';
 import { usePendingActions } from '@/store/queue';
 import { useIsSignedIn } from '@/store/session';
@@ -42,9 +43,12 @@ function RecyclerHome(): ReactElement {
       </FadeIn>
       <PendingActions />
       <FadeIn order={1}>
-        <LearnCard />
+        <ImpactSummaryCard />
       </FadeIn>
       <FadeIn order={2}>
+        <LearnCard />
+      </FadeIn>
+      <FadeIn order={3}>
         <RecentActions />
       </FadeIn>
     </Screen>
