@@ -17,6 +17,7 @@ import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { LessonLink } from '@/features/learn/components/lesson-link';
+import { NearestPointCard } from '@/features/map/components/nearest-point-card';
 import { signInThen } from '@/store/after-sign-in';
 import { type SortedItem, useCurrentItem } from '@/store/current-item';
 import { useIsSignedIn } from '@/store/session';
@@ -129,6 +130,7 @@ export function SortResultScreen(): ReactElement {
       </FadeIn>
       <FadeIn order={2} style={{ gap: 16 }}>
         {advice.steps.length > 0 && <StepsCard steps={advice.steps} />}
+        <NearestPointCard material={item.material} />
         <SmallPrint advice={advice} country={country} />
         <LessonLink material={item.material} />
       </FadeIn>
