@@ -1,7 +1,7 @@
 import { moveBy } from '@recycling/core/geo/position';
 
 import { expect, test } from './support/fixtures';
-import { screenshot } from './support/steps';
+import { screenshot } from './support/screenshot';
 
 const HERE = { lat: 64.1466, lng: -21.9426 };
 
