@@ -249,6 +249,9 @@ test.describe('with real photos, the model and OpenStreetMap points', () => {
     await page.clock.install();
     await page.route('**/api/scans', () => {});
     await page.goto('/scan');
+    await expect
+      .poll(() => page.locator('video').evaluate((video) => video.currentTime))
+      .toBeGreaterThan(0.3);
     await button(page, 'Take photo').click();
     await expect(shown(page, 'Taking a close look')).toBeVisible();
     await page.clock.fastForward(15_000);

@@ -15,6 +15,7 @@ export async function closeServices({
   recogniser,
   database,
 }: Services): Promise<void> {
-  await recogniser.close();
+  // The database goes first: ending the worker while it loads the model can end the process.
   await database.close();
+  await recogniser.close();
 }

@@ -41,6 +41,7 @@ it('refuses a command while the server holds the embedded database, and runs it 
     stderr: expect.stringContaining('Another process'),
   });
 
+  await server.waitForModel();
   expect(await server.halt()).toBe(0);
   expect((await server.cli('moderator', 'add', user.email)).status).toBe(0);
   await server.resume();
